@@ -1,0 +1,4 @@
+import { registerApp } from '@/register-app';
+import { expoServices } from '@/services/expo/expo-services';
+
+registerApp(expoServices);

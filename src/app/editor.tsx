@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { EditorSession } from '@/components/editor/editor-session';
+import { Screen } from '@/components/ui/screen';
+import { useServices } from '@/store/services-context';
+
+export { RouteErrorScreen as ErrorBoundary } from '@/components/shell/route-error-screen';
+
+/** Without `noteId`, the editor starts a new note. `line` is a zero-based line index. */
+export default function EditorScreen(): ReactNode {
+  const { noteId, line } = useLocalSearchParams<{ noteId?: string; line?: string }>();
+  const [newNoteId] = useState(useServices().createId);
+  const targetLineIndex = line !== undefined && /^\d+$/.test(line) ? Number(line) : undefined;
+
+  return (
+    <Screen isFullWidth>
+      <EditorSession
+        key={noteId}
+        noteId={noteId ?? newNoteId}
+        isNew={noteId === undefined}
+        targetLineIndex={targetLineIndex}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { BREAKPOINTS, SPACING } from '@/constants/layout';
+import { useTextEditing } from '@/hooks/editor/use-text-editing';
+import { usePalette } from '@/hooks/use-palette';
+
+import { EditPane, type EditPaneHandle } from './edit-pane';
+import { EditorHeader } from './editor-header';
+import { ModeSwitch, type EditorMode } from './mode-switch';
+import { PreviewPane } from './preview-pane';
+import { SaveStatusBar } from './save-status-bar';
+import type { PreviewHandle } from '../preview/markdown-preview';
+
+interface Props {
+  noteId: string;
+  isNew: boolean;
+  targetLineIndex?: number;
+}
+
+export function NoteEditor({ noteId, isNew, targetLineIndex }: Props): ReactNode {
+  const palette = usePalette();
+  const { width, height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const editing = useTextEditing(noteId, targetLineIndex);
+  const editPaneRef = useRef<EditPaneHandle>(null);
+  const previewRef = useRef<PreviewHandle>(null);
+  const [mode, setMode] = useState<EditorMode>('edit');
+  const [previewLineIndex, setPreviewLineIndex] = useState(targetLineIndex ?? 0);
+
+  const isSplit = width >= BREAKPOINTS.splitEditor;
+  const isEditPaneHidden = !isSplit && mode === 'preview';
+  // On a phone in landscape, the keyboard leaves no room for both the header and the text.
+  const isHeaderHidden = isKeyboardVisible && height < BREAKPOINTS.shortWindow;
+
+  async function switchMode(nextMode: EditorMode): Promise<void> {
+    if (nextMode === mode) return;
+    if (nextMode === 'preview') {
+      Keyboard.dismiss();
+      setPreviewLineIndex((await editPaneRef.current?.findTopLineIndex()) ?? 0);
+    } else {
+      const lineIndex = previewRef.current?.getScrolledLineIndex();
+      if (lineIndex !== undefined) await editPaneRef.current?.scrollToLine(lineIndex);
+    }
+    setMode(nextMode);
+  }
+
+  return (
+    <View style={[styles.editor, isSplit && styles.splitEditor]}>
+      {!isHeaderHidden && (
+        <EditorHeader noteId={noteId}>
+          {!isSplit && <ModeSwitch selectedMode={mode} onSelect={switchMode} />}
+        </EditorHeader>
+      )}
+      <SaveStatusBar noteId={noteId} />
+      <View style={styles.panes}>
+        <View
+          aria-hidden={isEditPaneHidden}
+          collapsable={false}
+          style={isEditPaneHidden ? styles.hiddenPane : styles.pane}
+        >
+          <EditPane
+            ref={editPaneRef}
+            noteId={noteId}
+            editing={editing}
+            isNew={isNew}
+            targetLineIndex={targetLineIndex}
+          />
+        </View>
+        {isSplit && <View style={[styles.divider, { backgroundColor: palette.separator }]} />}
+        {(isSplit || mode === 'preview') && (
+          <View style={styles.pane}>
+            <PreviewPane
+              ref={previewRef}
+              noteId={noteId}
+              initialLineIndex={previewLineIndex}
+              onReplaceText={editing.replaceText}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { flex: 1 },
+  splitEditor: { paddingHorizontal: SPACING.sm },
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  // The hidden pane keeps its layout, and with it the scroll position and the caret.
+  hiddenPane: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+  divider: { width: 1, marginHorizontal: SPACING.md },
+});

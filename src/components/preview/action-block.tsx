@@ -1,0 +1,53 @@
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/layout';
+import { TEXT_STYLES } from '@/constants/typography';
+import { parseDueDate } from '@/lib/actions/due-date';
+import type { ExtractedAction } from '@/lib/actions/extract-actions';
+import { formatItemText } from '@/lib/inbox/item-labels';
+
+import { ActionText } from './action-text';
+import { PreviewContext } from './preview-context';
+import { DueDateLabel } from '../due-dates/due-date-label';
+import { Checkbox } from '../ui/checkbox';
+
+const CHECKBOX_PADDING = (SIZES.touchTarget - SIZES.checkbox) / 2;
+
+interface Props {
+  action: ExtractedAction;
+}
+
+export function ActionBlock({ action }: Props): ReactNode {
+  const { onToggleAction } = use(PreviewContext);
+  const dueDate = parseDueDate(action.text);
+  return (
+    <View style={styles.row}>
+      <Checkbox
+        key={action.lineIndex}
+        label={formatItemText(action.text)}
+        isChecked={action.done}
+        style={styles.checkbox}
+        onToggle={onToggleAction && (() => onToggleAction(action))}
+      />
+      <View style={styles.content}>
+        <ActionText text={action.text} isDone={action.done} variant="previewBody" />
+        {dueDate !== null && <DueDateLabel dueDate={dueDate} isDone={action.done} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target extends into the margin, so that the box aligns with the text around it.
+  row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -CHECKBOX_PADDING },
+  checkbox: { padding: CHECKBOX_PADDING },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingTop: (SIZES.touchTarget - TEXT_STYLES.previewBody.lineHeight) / 2,
+  },
+});

@@ -1,0 +1,26 @@
+import debounce from 'es-toolkit/compat/debounce';
+import { useEffect, useState } from 'react';
+
+import { useAppStore } from '@/store/app-store';
+
+const PREVIEW_DEBOUNCE_MS = 150;
+const PREVIEW_MAX_WAIT_MS = 1000;
+
+/** The draft's text, behind the typing by a debounce. `refreshBody` catches up at once. */
+export function usePreviewBody(noteId: string): { body: string; refreshBody: () => void } {
+  const { drafts } = useAppStore();
+  const [body, setBody] = useState(() => drafts.getDraftBody(noteId));
+
+  useEffect(() => {
+    const scheduleRefresh = debounce(() => setBody(drafts.getDraftBody(noteId)), PREVIEW_DEBOUNCE_MS, {
+      maxWait: PREVIEW_MAX_WAIT_MS,
+    });
+    const unsubscribe = drafts.state.subscribe(scheduleRefresh);
+    return () => {
+      unsubscribe();
+      scheduleRefresh.cancel();
+    };
+  }, [drafts, noteId]);
+
+  return { body, refreshBody: () => setBody(drafts.getDraftBody(noteId)) };
+}
