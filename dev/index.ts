@@ -1,0 +1,7 @@
+import './preview.css';
+
+import { registerApp } from '@/register-app';
+
+import { browserServices } from './browser-services';
+
+registerApp(browserServices);

@@ -1,0 +1,25 @@
+/* Makes the browser behave as a phone does. */
+* {
+  scrollbar-width: none;
+}
+
+textarea {
+  field-sizing: content;
+  overflow: hidden;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+.preview-notice {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  padding: 32px;
+  background: Canvas;
+  color: CanvasText;
+  font: 16px system-ui;
+}

@@ -1,0 +1,3 @@
+import { runExpo } from './expo-command';
+
+void runExpo(['export', '--platform', 'web'], { projectDirectory: 'dev' });
