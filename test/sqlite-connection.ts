@@ -5,6 +5,11 @@ import type { SqlConnection, SqlValue } from '@/lib/database/sql-connection';
 /** Called before each statement. Throwing from it makes that statement fail. */
 export type StatementListener = (sql: string, parameters: SqlValue[]) => void;
 
+/** A listener that behaves like a full disk: reads work, and no transaction commits. */
+export function failWrites(sql: string): void {
+  if (sql === 'COMMIT') throw new Error('database or disk is full');
+}
+
 export function createSqliteConnection(
   database: Database.Database,
   onStatement?: StatementListener,

@@ -52,10 +52,10 @@ export function EditorToolbar({ canUndo, canRedo, onCommand, onDueDate, onUndo, 
           <IconButton icon="bold" label="Bold" onPress={() => onCommand(toggleBold)} />
           <IconButton icon="list" label="List" onPress={() => toggleMarker('bullet')} />
           <IconButton icon="calendar" label="Due date" onPress={onDueDate} />
-          <IconButton icon="chevrons-right" label="Indent" onPress={() => onCommand(indentLines)} />
-          <IconButton icon="chevrons-left" label="Outdent" onPress={() => onCommand(outdentLines)} />
           <IconButton icon="corner-up-left" label="Undo edit" disabled={!canUndo} onPress={onUndo} />
           <IconButton icon="corner-up-right" label="Redo edit" disabled={!canRedo} onPress={onRedo} />
+          <IconButton icon="move-to-end" label="Indent" onPress={() => onCommand(indentLines)} />
+          <IconButton icon="move-to-start" label="Outdent" onPress={() => onCommand(outdentLines)} />
         </ScrollView>
         <View style={[styles.divider, { backgroundColor: palette.separator }]} />
         <IconButton

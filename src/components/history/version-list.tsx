@@ -44,7 +44,7 @@ export function VersionList({ noteId, versions }: Props): ReactNode {
   }
   return (
     <RowList
-      header={<HelpText>Earlier versions of this note. Tap one to read or restore it.</HelpText>}
+      header={<HelpText>Tap a version to read or restore it.</HelpText>}
       rows={versions.map((version) => ({ key: String(version.id), version }))}
       renderRow={renderRow}
     />

@@ -12,11 +12,7 @@ interface Props {
 export function InboxEmptyState({ filter }: Props): ReactNode {
   if (filter === 'done') {
     return (
-      <EmptyState
-        icon="check-square"
-        title="Nothing done yet."
-        message="Tick an item under Active and it will appear here."
-      />
+      <EmptyState icon="check-square" title="Nothing done yet." message="Items that you tick appear here." />
     );
   }
   return (

@@ -12,6 +12,7 @@ import { PreviewContext } from './preview-context';
 import { DueDateLabel } from '../due-dates/due-date-label';
 import { Checkbox } from '../ui/checkbox';
 
+export const ACTION_TEXT_MARGIN = (SIZES.touchTarget - TEXT_STYLES.previewBody.lineHeight) / 2;
 const CHECKBOX_PADDING = (SIZES.touchTarget - SIZES.checkbox) / 2;
 
 interface Props {
@@ -21,8 +22,9 @@ interface Props {
 export function ActionBlock({ action }: Props): ReactNode {
   const { onToggleAction } = use(PreviewContext);
   const dueDate = parseDueDate(action.text);
+  const directionStyle = isRightToLeft(action.text) && styles.reversed;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, directionStyle]}>
       <Checkbox
         key={action.lineIndex}
         label={formatItemText(action.text)}
@@ -30,7 +32,7 @@ export function ActionBlock({ action }: Props): ReactNode {
         style={styles.checkbox}
         onToggle={onToggleAction && (() => onToggleAction(action))}
       />
-      <View style={styles.content}>
+      <View style={[styles.content, directionStyle]}>
         <ActionText text={action.text} isDone={action.done} variant="previewBody" />
         {dueDate !== null && <DueDateLabel dueDate={dueDate} isDone={action.done} />}
       </View>
@@ -40,7 +42,7 @@ export function ActionBlock({ action }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // The touch target extends into the margin, so that the box aligns with the text around it.
-  row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -CHECKBOX_PADDING },
+  row: { flexDirection: 'row', alignItems: 'flex-start', marginHorizontal: -CHECKBOX_PADDING },
   checkbox: { padding: CHECKBOX_PADDING },
   content: {
     flex: 1,
@@ -48,6 +50,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
-    paddingTop: (SIZES.touchTarget - TEXT_STYLES.previewBody.lineHeight) / 2,
+    marginTop: ACTION_TEXT_MARGIN,
+    marginBottom: SPACING.xs,
   },
+  reversed: { flexDirection: 'row-reverse' },
 });

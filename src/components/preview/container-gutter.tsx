@@ -9,15 +9,17 @@ import { AppText } from '../ui/app-text';
 
 interface Props {
   container: BlockContainer;
+  /** The top margin of the block's text, with which a list marker aligns. */
+  textMarginTop: number;
 }
 
 /** The quote bar, list marker or indentation that one ancestor adds before a block. */
-export function ContainerGutter({ container }: Props): ReactNode {
+export function ContainerGutter({ container, textMarginTop }: Props): ReactNode {
   const palette = usePalette();
   if (container.type === 'quote')
     return <View style={[styles.quoteBar, { backgroundColor: palette.primary }]} />;
   return (
-    <View style={styles.listGutter}>
+    <View style={[styles.listGutter, { marginTop: textMarginTop }]}>
       {container.marker !== undefined && (
         <AppText variant="previewBody" color="textMuted">
           {container.marker === 'bullet' ? '•' : `${container.marker}.`}
@@ -28,11 +30,6 @@ export function ContainerGutter({ container }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  quoteBar: { width: 3, marginRight: SPACING.md },
-  listGutter: {
-    minWidth: SPACING.xxl,
-    alignItems: 'center',
-    paddingTop: SPACING.xs,
-    paddingRight: SPACING.sm,
-  },
+  quoteBar: { width: 3 },
+  listGutter: { minWidth: SPACING.lg + SPACING.xs, alignItems: 'center' },
 });

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { useBottomMargin } from '@/hooks/use-bottom-margin';
 import { useToast } from '@/hooks/use-toast';
 import type { ExtractedAction } from '@/lib/actions/extract-actions';
@@ -72,5 +72,5 @@ export function MarkdownPreview({ ref, body, initialLineIndex = 0, onToggleActio
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: SIZES.textMargin, paddingTop: SPACING.sm },
+  content: { paddingTop: SPACING.sm },
 });

@@ -15,8 +15,13 @@ interface Props {
 export function TableBlock({ columns, rows }: Props): ReactNode {
   const palette = usePalette();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
-      <View style={[styles.table, { borderColor: palette.separator }]}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={[styles.frame, { borderColor: palette.separator }]}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.content}>
         <TableRow columns={columns} />
         {rows.map((cells, rowIndex) => (
           <TableRow key={rowIndex} columns={columns} cells={cells} />
@@ -27,12 +32,11 @@ export function TableBlock({ columns, rows }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: SPACING.sm },
-  table: {
-    flexGrow: 1,
+  frame: {
+    marginVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.segment,
     borderCurve: 'continuous',
-    overflow: 'hidden',
   },
+  content: { flexGrow: 1 },
 });

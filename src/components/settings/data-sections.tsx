@@ -46,7 +46,7 @@ export function DataSections(): ReactNode {
       {(safetyCopies.length > 0 || safetyCopiesQuery.isError) && (
         <SettingsSection
           title="Before Replace all"
-          helpText={`What you had before each Replace all is kept here for ${SAFETY_COPY_RETENTION_DAYS} days.`}
+          helpText={`Tap a copy to bring back what you had. Each one is kept for ${SAFETY_COPY_RETENTION_DAYS} days.`}
         >
           {safetyCopiesQuery.isError && (
             <SettingsRow

@@ -40,7 +40,7 @@ export function TrashList({ notes, onEndReached }: Props): ReactNode {
     return <EmptyState icon="trash-2" title="Trash is empty." message={RETENTION_MESSAGE} />;
   return (
     <RowList
-      header={<HelpText>{RETENTION_MESSAGE} Tap one to restore it.</HelpText>}
+      header={<HelpText>{RETENTION_MESSAGE}</HelpText>}
       rows={notes.map((note) => ({ key: note.id, note }))}
       renderRow={renderRow}
       onEndReached={onEndReached}

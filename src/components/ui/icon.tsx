@@ -6,7 +6,15 @@ import type { ColorName } from '@/constants/colors';
 import { ICON_SIZES } from '@/constants/layout';
 import { usePalette } from '@/hooks/use-palette';
 
-export type IconName = keyof typeof Feather.glyphMap | 'pin' | 'pin-slash' | 'heading';
+/** The glyphs that Feather lacks. */
+const OCTICON_NAMES = ['pin', 'pin-slash', 'heading', 'move-to-start', 'move-to-end'] as const;
+
+type OcticonName = (typeof OCTICON_NAMES)[number];
+export type IconName = keyof typeof Feather.glyphMap | OcticonName;
+
+function isOcticonName(name: IconName): name is OcticonName {
+  return OCTICON_NAMES.some((octiconName) => octiconName === name);
+}
 
 interface Props {
   name: IconName;
@@ -16,7 +24,6 @@ interface Props {
 
 export function Icon({ name, size = 'regular', color = 'textPrimary' }: Props): ReactNode {
   const iconProps = { size: ICON_SIZES[size], color: usePalette()[color], 'aria-hidden': true };
-  if (name === 'pin' || name === 'pin-slash' || name === 'heading')
-    return <Octicons name={name} {...iconProps} />;
+  if (isOcticonName(name)) return <Octicons name={name} {...iconProps} />;
   return <Feather name={name} {...iconProps} />;
 }

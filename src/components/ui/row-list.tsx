@@ -39,7 +39,7 @@ interface Props<Row> {
 /** The virtualized list of every screen, with edge fades, row transitions and room for the floating bars. */
 export function RowList<Row extends ListRow>(props: Props<Row>): ReactNode {
   const { contentKey, editingRowKey, rows, renderRow, header, onEndReached } = props;
-  const bottomInset = useBottomMargin() + SIZES.tabBar + SPACING.xl;
+  const bottomInset = useBottomMargin() + SIZES.tabBar + SPACING.xxl;
   const listRef = useRef<FlashListRef<Row>>(null);
   const settledRowsRef = useRef(rows);
 

@@ -1,10 +1,9 @@
-import debounce from 'es-toolkit/compat/debounce';
+import { debounce } from 'es-toolkit/function/debounce';
 import { useEffect, useState } from 'react';
 
 import { useAppStore } from '@/store/app-store';
 
 const PREVIEW_DEBOUNCE_MS = 150;
-const PREVIEW_MAX_WAIT_MS = 1000;
 
 /** The draft's text, behind the typing by a debounce. `refreshBody` catches up at once. */
 export function usePreviewBody(noteId: string): { body: string; refreshBody: () => void } {
@@ -12,9 +11,7 @@ export function usePreviewBody(noteId: string): { body: string; refreshBody: () 
   const [body, setBody] = useState(() => drafts.getDraftBody(noteId));
 
   useEffect(() => {
-    const scheduleRefresh = debounce(() => setBody(drafts.getDraftBody(noteId)), PREVIEW_DEBOUNCE_MS, {
-      maxWait: PREVIEW_MAX_WAIT_MS,
-    });
+    const scheduleRefresh = debounce(() => setBody(drafts.getDraftBody(noteId)), PREVIEW_DEBOUNCE_MS);
     const unsubscribe = drafts.state.subscribe(scheduleRefresh);
     return () => {
       unsubscribe();

@@ -1,4 +1,4 @@
-import debounce from 'es-toolkit/compat/debounce';
+import { debounce } from 'es-toolkit/function/debounce';
 import { useEffect, useState } from 'react';
 
 import { DURATIONS_MS } from '@/constants/layout';

@@ -1,8 +1,22 @@
 import { isValidCalendarDate, type CalendarDate } from '@/lib/dates/calendar-date';
 
-// `due:2027-03-14`, or `📅 2027-03-14` as Obsidian Tasks writes it, with the space before it.
-const DUE_PREFIX = String.raw`(?<![^\s(])due:|📅\uFE0F? ?`;
-const DUE_DATE_PATTERN = new RegExp(String.raw`(\s?(?:${DUE_PREFIX}))(\d{4}-\d{2}-\d{2})(?![\w-])`, 'g');
+// `due:2027-03-14`, or `📅 2027-03-14` as Obsidian Tasks writes it.
+const DUE_DATE_PATTERN = /((?<![^\s(])due:|📅\uFE0F? ?)(\d{4}-\d{2}-\d{2})(?![\w-])/g;
+// A removed date takes along the space before it, and parentheses that hold nothing else.
+const REMOVAL_PATTERNS = [
+  String.raw`\s?\(${DUE_DATE_PATTERN.source}\)`,
+  String.raw`\s?${DUE_DATE_PATTERN.source}`,
+].map((source) => new RegExp(source, 'g'));
+
+function replaceValidDates(
+  text: string,
+  pattern: RegExp,
+  getReplacement: (prefix: string) => string,
+): string {
+  return text.replace(pattern, (match, prefix: string, date: string) =>
+    isValidCalendarDate(date) ? getReplacement(prefix) : match,
+  );
+}
 
 /** Returns the first valid due date in the text of an action or quick to-do. */
 export function parseDueDate(text: string): CalendarDate | null {
@@ -14,9 +28,8 @@ export function parseDueDate(text: string): CalendarDate | null {
 
 /** Text that consists only of a due date is returned unchanged, because an empty action would disappear. */
 export function removeDueDate(text: string): string {
-  const remainder = text.replace(DUE_DATE_PATTERN, (match, _prefix: string, date: string) =>
-    isValidCalendarDate(date) ? '' : match,
-  );
+  let remainder = text;
+  for (const pattern of REMOVAL_PATTERNS) remainder = replaceValidDates(remainder, pattern, () => '');
   return remainder.trim() || text;
 }
 
@@ -24,7 +37,5 @@ export function removeDueDate(text: string): string {
 export function setDueDate(text: string, dueDate: CalendarDate | null): string {
   if (dueDate === null) return removeDueDate(text);
   if (parseDueDate(text) === null) return `${text} due:${dueDate}`.trimStart();
-  return text.replace(DUE_DATE_PATTERN, (match, prefix: string, date: string) =>
-    isValidCalendarDate(date) ? prefix + dueDate : match,
-  );
+  return replaceValidDates(text, DUE_DATE_PATTERN, (prefix) => prefix + dueDate);
 }

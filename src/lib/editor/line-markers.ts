@@ -1,3 +1,4 @@
+import { parseActionLine, replaceActionMarker } from '@/lib/actions/action-line';
 import { parseLine, type LineParts } from '@/lib/markdown/line-syntax';
 
 import {
@@ -26,6 +27,9 @@ function getLineMarker(parts: LineParts): LineMarker | undefined {
 }
 
 function getMarkerText(marker: LineMarker, line: SourceLine): string {
+  if (marker === 'checkbox' || marker === 'todo') {
+    return replaceActionMarker(MARKER_TEXTS[marker], marker, parseActionLine(line.text)?.done ?? false);
+  }
   return marker === 'heading' && line.start === 0 ? TITLE_MARKER_TEXT : MARKER_TEXTS[marker];
 }
 

@@ -1,7 +1,10 @@
+import { splitLinesWithoutCode } from '@/lib/markdown/code-fences';
 import { parseLine } from '@/lib/markdown/line-syntax';
 import { applyTextChange, findTextChange, type TextChange } from '@/lib/text/text-change';
 
 import { applyChanges, createCaret, getLineAt, getLineEnd, type EditorState } from './editor-state';
+
+const HORIZONTAL_RULE_PATTERN = /^([-*])(?: \1){2,}\s*$/;
 
 /** Among repeated characters, several offsets explain the same edit. The previous selection decides. */
 function findTypedChange({ text, selection }: EditorState, nextText: string): TextChange {
@@ -17,6 +20,8 @@ function continueList(text: string, offset: number): EditorState | undefined {
   const line = getLineAt(text, offset);
   const { indentation, listMarker, checkboxMarker, content } = parseLine(line.text);
   if (!listMarker || offset < getLineEnd(line) - content.length) return undefined;
+  const isInsideCode = splitLinesWithoutCode(text.slice(0, offset)).at(-1) === '';
+  if (isInsideCode || HORIZONTAL_RULE_PATTERN.test(line.text)) return undefined;
 
   const state = { text, selection: createCaret(offset) };
   if (content.trim() === '')

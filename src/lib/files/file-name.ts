@@ -4,8 +4,8 @@ import { truncateText } from '@/lib/text/stored-text';
 
 // 60 code units take at most 180 bytes, which leaves room for a suffix within the usual limit of 255.
 const MAX_STEM_LENGTH = 60;
-// Characters that a file system rejects, and the direction overrides that can disguise an extension.
-const UNSAFE_CHARACTER_PATTERN = /[\p{Cc}\u202A-\u202E\u2066-\u2069\\/:*?"<>|\s]+/gu;
+// Characters that a file system rejects, direction overrides, and U+FFFD, which marks an undecodable name.
+const UNSAFE_CHARACTER_PATTERN = /[\p{Cc}\uFFFD\u202A-\u202E\u2066-\u2069\\/:*?"<>|\s]+/gu;
 const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 /** Converts a title to a file name without extension that is valid on Android, iOS, macOS and Windows. */

@@ -1,7 +1,11 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 
 import { MAX_IMPORT_BYTES, type InputFile } from '@/lib/files/file';
 import { UserFacingError } from '@/lib/user-facing-error';
+
+const CENTRAL_HEADER = { signature: 0x02014b50, checksumOffset: 16, length: 46 };
+const DAMAGED_ARCHIVE_REASON = 'Damaged or password-protected ZIP';
 
 type EntryFilter = (path: string, byteLength: number) => boolean;
 
@@ -22,7 +26,7 @@ function extractEntries(
   try {
     return unzipSync(bytes, { filter, filenameDecoder: (nameBytes) => nameDecoder.decode(nameBytes) });
   } catch (cause) {
-    throw new UserFacingError('bytes is not a readable ZIP archive', 'Damaged or password-protected ZIP', {
+    throw new UserFacingError('bytes is not a readable ZIP archive', DAMAGED_ARCHIVE_REASON, {
       cause,
     });
   }
@@ -34,7 +38,31 @@ function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
     entries.push(entry);
     return false;
   });
-  return entries.filter((entry) => !getEntryPath(entry).endsWith('/'));
+  return entries;
+}
+
+/** Reads each entry's CRC-32 from the central directory at the end of the archive. fflate does not check them. */
+function readChecksums(bytes: Uint8Array, entryCount: number): number[] {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const checksums: number[] = [];
+  for (
+    let offset = bytes.length - CENTRAL_HEADER.length;
+    offset >= 0 && checksums.length < entryCount;
+    offset -= 1
+  ) {
+    if (view.getUint32(offset, true) === CENTRAL_HEADER.signature) {
+      checksums.push(view.getInt32(offset + CENTRAL_HEADER.checksumOffset, true));
+    }
+  }
+  return checksums.reverse();
+}
+
+function verifyChecksum(content: Uint8Array, expectedChecksum: number): Uint8Array {
+  if (computeCrc32(content) === expectedChecksum) return content;
+  throw new UserFacingError(
+    `content does not match expectedChecksum ${expectedChecksum}`,
+    DAMAGED_ARCHIVE_REASON,
+  );
 }
 
 /** Lists the files of a ZIP archive. Only those that pass `shouldExtract` can be read. */
@@ -54,10 +82,12 @@ export function readArchive(bytes: Uint8Array, shouldExtract: EntryFilter): Inpu
   const contents = extractEntries(bytes, (entry) =>
     shouldExtract(getEntryPath(entry), getExpandedSize(entry)),
   );
-  return entries.map((entry) => ({
+  const checksums = readChecksums(bytes, entries.length);
+  const files = entries.map((entry, entryIndex) => ({
     name: getEntryPath(entry),
     byteLength: getExpandedSize(entry),
     modifiedAt: entry.mtime.toISOString(),
-    readBytes: async () => contents[entry.name],
+    readBytes: async () => verifyChecksum(contents[entry.name], checksums[entryIndex]),
   }));
+  return files.filter((file) => !file.name.endsWith('/'));
 }

@@ -6,6 +6,7 @@ const UNTITLED = 'Untitled';
 const MAX_LABEL_LENGTH = 120;
 // Bounds the parsing work, and leaves room for link targets, which are not part of the label.
 const MAX_LABEL_SOURCE_LENGTH = 2000;
+const UNSPACED_HEADING_MARKER_PATTERN = /^#+(?=[^\s#])/;
 
 export interface BodySummary {
   title: string;
@@ -16,7 +17,8 @@ export interface BodySummary {
 
 /** The plain text of a line, short enough for a title, an excerpt or a heading in a source label. */
 export function createLineLabel(line: string): string {
-  const plainText = convertLineToPlainText(truncateText(line.trimStart(), MAX_LABEL_SOURCE_LENGTH));
+  const source = truncateText(line.trimStart(), MAX_LABEL_SOURCE_LENGTH);
+  const plainText = convertLineToPlainText(source.replace(UNSPACED_HEADING_MARKER_PATTERN, ''));
   return truncateText(plainText, MAX_LABEL_LENGTH).trimEnd();
 }
 

@@ -8,6 +8,7 @@ import type { SearchTerm } from './search-query';
 
 const MAX_LEADING_CONTEXT_LENGTH = 24;
 const MAX_SNIPPET_LENGTH = 120;
+const DOUBLE_WIDTH_PATTERN = /[\u3000-\u9FFF\uAC00-\uD7A3]/;
 const PARTIAL_WORD_PATTERN = /^\S*\s|^[\uDC00-\uDFFF]/;
 
 export interface TextSegment {
@@ -56,10 +57,9 @@ function findPassageLineIndex(body: string, terms: SearchTerm[], excludedLineInd
 function cutPassage(text: string, terms: SearchTerm[]): string | undefined {
   const start = findMatches(text, terms).at(0)?.start;
   if (start === undefined) return undefined;
-  if (start <= MAX_LEADING_CONTEXT_LENGTH) return truncateText(text, MAX_SNIPPET_LENGTH);
-  const leadingContext = text
-    .slice(start - MAX_LEADING_CONTEXT_LENGTH, start)
-    .replace(PARTIAL_WORD_PATTERN, '');
+  const contextLength = MAX_LEADING_CONTEXT_LENGTH / (DOUBLE_WIDTH_PATTERN.test(text) ? 2 : 1);
+  if (start <= contextLength) return truncateText(text, MAX_SNIPPET_LENGTH);
+  const leadingContext = text.slice(start - contextLength, start).replace(PARTIAL_WORD_PATTERN, '');
   return truncateText(`…${leadingContext}${text.slice(start)}`, MAX_SNIPPET_LENGTH);
 }
 

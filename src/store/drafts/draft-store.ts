@@ -1,4 +1,4 @@
-import debounce from 'es-toolkit/compat/debounce';
+import { debounce } from 'es-toolkit/function/debounce';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -53,8 +53,10 @@ export function createDraftStore(repository: NotesRepository, listeners: DraftLi
   const state = createStore<DraftsById>(() => new Map());
   const editorCountsById = new Map<string, number>();
   const enqueueTask = pLimit(1);
-  const scheduleAutosave = debounce(flushDrafts, AUTOSAVE_DEBOUNCE_MS, { maxWait: AUTOSAVE_MAX_WAIT_MS });
+  const scheduleAutosave = debounce(flushDrafts, AUTOSAVE_DEBOUNCE_MS);
   const scheduleRetry = debounce(flushDrafts, RETRY_DELAY_MS);
+  // A debounce's own `maxWait` reads the wall clock, and stalls when that is set back.
+  let maxWaitTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getDraft(noteId: string): Draft | undefined {
     return state.getState().get(noteId);
@@ -102,6 +104,8 @@ export function createDraftStore(repository: NotesRepository, listeners: DraftLi
     const storedNote = await repository.findNoteById(noteId);
     const draft = getDraft(noteId);
     if (!storedNote || !draft) {
+      // Text that was typed while the note moved to Trash belongs to the note in Trash.
+      while (getDraft(noteId)?.status === 'saving') await saveDraft(noteId);
       setDraft(noteId, undefined);
     } else if (draft.status === 'saved') {
       updateDraft(noteId, { storedNote, body: storedNote.body });
@@ -114,6 +118,8 @@ export function createDraftStore(repository: NotesRepository, listeners: DraftLi
   function flushDrafts(): Promise<void> {
     scheduleAutosave.cancel();
     scheduleRetry.cancel();
+    clearTimeout(maxWaitTimer);
+    maxWaitTimer = undefined;
     return enqueueTask(async () => {
       for (const noteId of listDraftIds()) await saveDraft(noteId).catch(listeners.onAutosaveError);
     });
@@ -144,9 +150,10 @@ export function createDraftStore(repository: NotesRepository, listeners: DraftLi
     const draft = getDraft(noteId);
     if (!draft || draft.body === body) return;
     updateDraft(noteId, { body, status: draft.status === 'failed' ? 'failed' : 'saving' });
+    scheduleAutosave();
+    maxWaitTimer ??= setTimeout(flushDrafts, AUTOSAVE_MAX_WAIT_MS);
     const isFirstCharacter = draft.storedNote === null && draft.status === 'saved';
     if (isFirstCharacter) void flushDrafts();
-    else scheduleAutosave();
   }
 
   function runExclusive<Result>(
