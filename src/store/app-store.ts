@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 
 import type { NotesRepository } from '@/lib/database/notes-repository';
@@ -10,6 +10,9 @@ import { createInboxCommands, type InboxCommands } from './inbox/inbox-commands'
 import { createNoteCommands, type NoteCommands } from './notes/note-commands';
 import { createTransferCommands, type TransferCommands } from './transfer/transfer-commands';
 import { useRequiredContext } from './use-required-context';
+
+// By default, observers are notified from a timer, which would show a tick one frame late.
+notifyManager.setScheduler((notifyObservers) => void Promise.resolve().then(notifyObservers));
 
 /** Query hooks read through `repository`. Screens write through the commands. */
 export interface AppStore {

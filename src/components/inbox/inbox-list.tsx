@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useToggleDelay } from '@/hooks/inbox/use-toggle-delay';
 import type { InboxItem, InboxView } from '@/lib/inbox/inbox-item';
@@ -19,6 +20,7 @@ interface Props {
 
 export function InboxList({ items, view, collapsedGroupKeys, onEndReached }: Props): ReactNode {
   const [editingKey, setEditingKey] = useState<string>();
+  const navigation = useNavigation();
   const { previousDoneByKey, delayRowMove } = useToggleDelay();
   const actions = useInboxItemActions(delayRowMove);
   const rows = buildInboxRows(items, {
@@ -26,6 +28,8 @@ export function InboxList({ items, view, collapsedGroupKeys, onEndReached }: Pro
     collapsedGroupKeys: new Set(collapsedGroupKeys),
     previousDoneByKey,
   });
+
+  useEffect(() => navigation.addListener('blur', () => setEditingKey(undefined)), [navigation]);
 
   function handleEditingChange(itemKey: string, isEditing: boolean): void {
     // One row's blur can arrive after the next row has started editing.

@@ -6,6 +6,7 @@ import { TEXT_STYLES } from '@/constants/typography';
 import { parseDueDate } from '@/lib/actions/due-date';
 import type { ExtractedAction } from '@/lib/actions/extract-actions';
 import { formatItemText } from '@/lib/inbox/item-labels';
+import { isRightToLeft } from '@/lib/text/text-direction';
 
 import { ActionText } from './action-text';
 import { PreviewContext } from './preview-context';
