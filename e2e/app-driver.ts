@@ -31,6 +31,10 @@ export class AppDriver {
     for (const name of names) await this.getButton(name).click();
   }
 
+  pressDialogButton(dialogTitle: string, name: string) {
+    return this.page.getByRole('dialog', { name: dialogTitle }).getByRole('button', { name }).click();
+  }
+
   longPressButton(name: string | RegExp) {
     return this.getButton(name).click({ delay: LONG_PRESS_MS });
   }

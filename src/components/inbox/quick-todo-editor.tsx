@@ -30,8 +30,11 @@ export function QuickTodoEditor({ item, onFinish }: Props): ReactNode {
   }
 
   // Saving on unmount covers every way in which editing ends. A focused input that unmounts fires no blur.
-  const saveLatestText = useEffectEvent(saveText);
-  useEffect(() => () => saveLatestText(), []);
+  const handleUnmount = useEffectEvent(() => {
+    saveText();
+    onFinish();
+  });
+  useEffect(() => () => handleUnmount(), []);
   useBackgroundListener(saveText);
 
   return (
