@@ -69,6 +69,8 @@ const INITIAL_SCHEMA = `
   CREATE VIRTUAL TABLE note_search USING fts5 (
     title, body, content = '', contentless_delete = 1, prefix = '1 2', tokenize = "ascii tokenchars '+#'"
   );
+  -- Merging index segments less often speeds up imports more than it slows down searches.
+  INSERT INTO note_search (note_search, rank) VALUES ('automerge', 12);
 `;
 
 /** Entry N upgrades `user_version` from N to N + 1. Append only: a released entry never changes. */

@@ -42,6 +42,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA journal_size_limit = 8388608;
   PRAGMA foreign_keys = ON;
+  PRAGMA temp_store = MEMORY;
 `;
 
 function createBinder(

@@ -23,7 +23,7 @@ const WORD = String.raw`(?:[a-z0-9]+|(?!${UNSPACED_CHARACTER})[\p{L}\p{N}\p{M}])
 const EMOJI = String.raw`\p{Extended_Pictographic}|[\u{1F1E6}-\u{1F1FF}]{2}`;
 
 /** Matches the tokens of folded text. `+` and `#` stay on the end of a word, so "C++" differs from "C". */
-export const TOKEN_PATTERN = new RegExp(`${UNSPACED_CHARACTER}|${WORD}|${EMOJI}`, 'gu');
+const TOKEN_PATTERN = new RegExp(`${UNSPACED_CHARACTER}|${WORD}|${EMOJI}`, 'gu');
 
 /** Removes differences of case, accents and width. Call it once per text: on Android it calls into Java. */
 export function foldText(text: string): string {
@@ -35,7 +35,11 @@ export function foldText(text: string): string {
     .normalize('NFC');
 }
 
+export function splitTokens(foldedText: string): string[] {
+  return foldedText.match(TOKEN_PATTERN) ?? [];
+}
+
 /** The one tokenizer for notes and queries. */
 export function tokenizeText(text: string): string[] {
-  return foldText(text).match(TOKEN_PATTERN) ?? [];
+  return splitTokens(foldText(text));
 }

@@ -49,5 +49,9 @@ export async function importBackup(
   await processInBatches(backup.quickTodos, async (todos) => {
     await writeQuickTodos(context, todos);
   });
-  await processInBatches(backup.notes, (notes) => mergeNotes(context, notes), onProgress);
+  // In time order, each batch touches few pages of the indexes.
+  const sortedNotes = [...backup.notes].sort((first, second) =>
+    first.updatedAt < second.updatedAt ? 1 : -1,
+  );
+  await processInBatches(sortedNotes, (notes) => mergeNotes(context, notes), onProgress);
 }
