@@ -8,6 +8,12 @@ textarea {
   overflow: hidden;
 }
 
+/* A covered screen keeps its layout. Without one, a list measures its rows as empty and mounts them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 input,
 textarea {
   outline: none;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** A failure prints its seed. Set `TEST_SEED` to replay it, or to explore other inputs. */
 export const TEST_SEED = Number(process.env.TEST_SEED ?? 20270109);

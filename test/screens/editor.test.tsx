@@ -118,6 +118,16 @@ describe('the toolbar', () => {
     expect(getNoteInput()).toHaveProp('value', '- [ ] a\n- [ ] b\n- [ ] c\n- [ ] d\n- [ ] e\n');
   });
 
+  it('acts after a continued list marker, although the input last reported the caret before it', async () => {
+    await launchEditor('- a');
+    await appendNoteText('\n');
+    selectText(4);
+
+    await pressButtons('Bold');
+
+    expect(getNoteInput()).toHaveProp('value', '- a\n- ****');
+  });
+
   it('undoes select-all and a keystroke', async () => {
     await launchEditor('Lecture');
     selectText(0, 7);

@@ -55,11 +55,7 @@ export function NoteEditor({ noteId, isNew, targetLineIndex }: Props): ReactNode
       )}
       <SaveStatusBar noteId={noteId} />
       <View style={styles.panes}>
-        <View
-          aria-hidden={isEditPaneHidden}
-          collapsable={false}
-          style={isEditPaneHidden ? styles.hiddenPane : styles.pane}
-        >
+        <View aria-hidden={isEditPaneHidden} collapsable={false} style={styles.pane}>
           <EditPane
             ref={editPaneRef}
             noteId={noteId}
@@ -70,7 +66,9 @@ export function NoteEditor({ noteId, isNew, targetLineIndex }: Props): ReactNode
         </View>
         {isSplit && <View style={[styles.divider, { backgroundColor: palette.separator }]} />}
         {(isSplit || mode === 'preview') && (
-          <View style={styles.pane}>
+          <View
+            style={[isSplit ? styles.pane : styles.coveringPane, { backgroundColor: palette.background }]}
+          >
             <PreviewPane
               ref={previewRef}
               noteId={noteId}
@@ -89,7 +87,7 @@ const styles = StyleSheet.create({
   splitEditor: { paddingHorizontal: SPACING.sm },
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  // The hidden pane keeps its layout, and with it the scroll position and the caret.
-  hiddenPane: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+  // Preview covers the input, which keeps its layout, scroll position and caret.
+  coveringPane: StyleSheet.absoluteFill,
   divider: { width: 1, marginHorizontal: SPACING.md },
 });

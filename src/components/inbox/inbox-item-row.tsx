@@ -28,7 +28,7 @@ interface Props {
 export const InboxItemRow = memo(function InboxItemRow(props: Props): ReactNode {
   const { item, isFirst, isLast, isEditing, actions, onEditingChange } = props;
   const palette = usePalette();
-  // The list recycles this row. The key resets the swipe offset and the checkbox animation for each item.
+  // The list recycles this row. The key resets the swipe offset and the inline edit for each item.
   const itemKey = getItemKey(item);
   const gestureActions: GestureAction[] = [
     { name: 'longpress', label: 'Set due date', onActivate: () => actions.showItemOptions(item) },
@@ -39,7 +39,6 @@ export const InboxItemRow = memo(function InboxItemRow(props: Props): ReactNode 
   const content = (
     <View style={styles.content}>
       <Checkbox
-        key={itemKey}
         label={formatItemText(item.text)}
         isChecked={item.done}
         style={styles.checkbox}

@@ -27,7 +27,6 @@ export function ActionBlock({ action }: Props): ReactNode {
   return (
     <View style={[styles.row, directionStyle]}>
       <Checkbox
-        key={action.lineIndex}
         label={formatItemText(action.text)}
         isChecked={action.done}
         style={styles.checkbox}

@@ -49,6 +49,7 @@ export function useTextEditing(noteId: string, targetLineIndex: number | undefin
     ),
   );
   const selectionRef = useRef(targetLineIndex === undefined ? undefined : requestedSelection);
+  const outdatedCaretRef = useRef<number>(undefined);
   const historyRef = useRef(EMPTY_UNDO_HISTORY);
   const [canUndo, setCanUndo] = useState(false);
   const [canRedo, setCanRedo] = useState(false);
@@ -90,13 +91,25 @@ export function useTextEditing(noteId: string, targetLineIndex: number | undefin
     commitText(step);
   }
 
+  function handleTextChange(inputText: string): void {
+    const step = createEditStep(applyTypedText(getState(), normalizeStoredText(inputText)));
+    const { text, selection } = step.state;
+    // The input is about to report its caret in `inputText`, which must not override the requested one.
+    outdatedCaretRef.current =
+      text === inputText ? undefined : selection.end + inputText.length - text.length;
+    commitStep(step, inputText);
+  }
+
   function handleFocus(): void {
     selectionRef.current = selectionRef.current ?? createCaret(0);
   }
 
   function handleSelectionChange(selection: TextRange): void {
+    const isOutdated = selection.end === outdatedCaretRef.current;
+    outdatedCaretRef.current = undefined;
     // Android reports the initial selection too, although the user has not placed the caret.
-    if (!selectionRef.current && selection.end === 0) return;
+    const isInitial = !selectionRef.current && selection.end === 0;
+    if (isOutdated || isInitial) return;
     selectionRef.current = selection;
     setRequestedSelection(undefined);
   }
@@ -106,8 +119,7 @@ export function useTextEditing(noteId: string, targetLineIndex: number | undefin
     canUndo,
     canRedo,
     getCommandState,
-    handleTextChange: (text) =>
-      commitStep(createEditStep(applyTypedText(getState(), normalizeStoredText(text))), text),
+    handleTextChange,
     handleFocus,
     handleSelectionChange,
     runCommand: (command) => commitStep(createEditStep(command(getCommandState()))),

@@ -10,7 +10,7 @@ const END_KEY = 'z';
 const MAX_EPOCH_MS = Date.UTC(10_000, 0);
 
 /** A group holds the items with `startKey < dueSortKey < endKey`. */
-export interface DueGroup {
+interface DueGroup {
   key: string;
   title: string;
   startKey: string;

@@ -3,7 +3,7 @@ import type { Token } from 'markdown-it';
 
 import type { BlockContent, TableColumn } from './preview-block';
 
-export interface BlockPart {
+interface BlockPart {
   /** The number of source lines between the start of the block and the start of this part. */
   lineOffset: number;
   content: BlockContent;

@@ -3,7 +3,7 @@ import { parseBlockTokens } from './block-tokens';
 import type { LinkReferences } from './inline-tokens';
 import type { BlockContainer, PreviewBlock } from './preview-block';
 
-export interface PreviewDocument {
+interface PreviewDocument {
   blocks: PreviewBlock[];
   references?: LinkReferences;
 }

@@ -8,7 +8,7 @@ const MAX_LABEL_LENGTH = 120;
 const MAX_LABEL_SOURCE_LENGTH = 2000;
 const UNSPACED_HEADING_MARKER_PATTERN = /^#+(?=[^\s#])/;
 
-export interface BodySummary {
+interface BodySummary {
   title: string;
   excerpt: string;
   /** -1 if the body has no text. */

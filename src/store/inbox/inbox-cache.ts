@@ -10,7 +10,7 @@ type InboxPage = Page<InboxItem, InboxView>;
 const ITEM_QUERIES = { queryKey: [QUERY_NAMES.inboxItems] };
 
 /** Edits the loaded pages in place of a refetch, which would reorder the groups while the user works. */
-export interface InboxCache {
+interface InboxCache {
   hasItem(item: InboxItem): boolean;
   insertItem(item: InboxItem): void;
   replaceItem(item: InboxItem): void;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, vi } from 'vitest';
 
 import { createBackupFile } from '@/lib/backup/backup';
