@@ -15,7 +15,8 @@ const idSchema = textSchema.pipe(z.string().min(1));
 // Timestamps are compared as strings, which requires UTC and a four-digit year.
 const timestampSchema = z
   .string()
-  .datetime({ offset: true, local: true })
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.string().datetime({ offset: true, local: true }))
   .transform((text) => parseISO(text))
   .refine((date) => date.getUTCFullYear() >= 0 && date.getUTCFullYear() < 9999)
   .transform((date) => date.toISOString());
