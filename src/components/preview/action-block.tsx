@@ -23,16 +23,16 @@ interface Props {
 export function ActionBlock({ action }: Props): ReactNode {
   const { onToggleAction } = use(PreviewContext);
   const dueDate = parseDueDate(action.text);
-  const directionStyle = isRightToLeft(action.text) && styles.reversed;
+  const isReversed = isRightToLeft(action.text);
   return (
-    <View style={[styles.row, directionStyle]}>
+    <View style={[styles.row, isReversed && styles.reversedRow]}>
       <Checkbox
         label={formatItemText(action.text)}
         isChecked={action.done}
         style={styles.checkbox}
         onToggle={onToggleAction && (() => onToggleAction(action))}
       />
-      <View style={[styles.content, directionStyle]}>
+      <View style={[styles.content, isReversed && styles.reversedContent]}>
         <ActionText text={action.text} isDone={action.done} variant="previewBody" />
         {dueDate !== null && <DueDateLabel dueDate={dueDate} isDone={action.done} />}
       </View>
@@ -42,7 +42,8 @@ export function ActionBlock({ action }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // The touch target extends into the margin, so that the box aligns with the text around it.
-  row: { flexDirection: 'row', alignItems: 'flex-start', marginHorizontal: -CHECKBOX_PADDING },
+  row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -CHECKBOX_PADDING },
+  reversedRow: { flexDirection: 'row-reverse', marginLeft: 0, marginRight: -CHECKBOX_PADDING },
   checkbox: { padding: CHECKBOX_PADDING },
   content: {
     flex: 1,
@@ -53,5 +54,5 @@ const styles = StyleSheet.create({
     marginTop: ACTION_TEXT_MARGIN,
     marginBottom: SPACING.xs,
   },
-  reversed: { flexDirection: 'row-reverse' },
+  reversedContent: { flexDirection: 'row-reverse' },
 });
