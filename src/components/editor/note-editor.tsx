@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { BREAKPOINTS, SPACING } from '@/constants/layout';
 import { useTextEditing } from '@/hooks/editor/use-text-editing';
+import { useIsHeaderHidden } from '@/hooks/use-is-header-hidden';
 import { usePalette } from '@/hooks/use-palette';
 
 import { EditPane, type EditPaneHandle } from './edit-pane';
@@ -21,8 +21,8 @@ interface Props {
 
 export function NoteEditor({ noteId, isNew, targetLineIndex }: Props): ReactNode {
   const palette = usePalette();
-  const { width, height } = useWindowDimensions();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { width } = useWindowDimensions();
+  const isHeaderHidden = useIsHeaderHidden();
   const editing = useTextEditing(noteId, targetLineIndex);
   const editPaneRef = useRef<EditPaneHandle>(null);
   const previewRef = useRef<PreviewHandle>(null);
@@ -31,8 +31,6 @@ export function NoteEditor({ noteId, isNew, targetLineIndex }: Props): ReactNode
 
   const isSplit = width >= BREAKPOINTS.splitEditor;
   const isEditPaneHidden = !isSplit && mode === 'preview';
-  // On a phone in landscape, the keyboard leaves no room for both the header and the text.
-  const isHeaderHidden = isKeyboardVisible && height < BREAKPOINTS.shortWindow;
 
   async function switchMode(nextMode: EditorMode): Promise<void> {
     if (nextMode === mode) return;

@@ -22,7 +22,9 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
     <OverlayContext value={replaceOverlay}>
       <View aria-hidden={overlay !== null} collapsable={false} style={styles.content}>
         {children}
-        <ToastHost />
+        <View style={styles.toastLayer}>
+          <ToastHost />
+        </View>
       </View>
       {overlay && (
         <Animated.View accessibilityViewIsModal exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
@@ -34,5 +36,6 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1 },
+  toastLayer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
 });

@@ -35,7 +35,7 @@ export function ToastMessage({ content, isVisible }: Props): ReactNode {
         <AppText
           role="alert"
           variant="rowLabel"
-          numberOfLines={isError ? undefined : 2}
+          numberOfLines={isError ? undefined : 3}
           style={styles.message}
         >
           {message}

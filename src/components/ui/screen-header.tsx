@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useIsHeaderHidden } from '@/hooks/use-is-header-hidden';
 
 import { AppText } from './app-text';
 import { BackButton } from './back-button';
@@ -10,6 +11,7 @@ import { BackButton } from './back-button';
 type Props = PropsWithChildren<{ title: string; hasBackButton?: boolean }>;
 
 export function ScreenHeader({ title, hasBackButton = false, children }: Props): ReactNode {
+  if (useIsHeaderHidden()) return null;
   return (
     <View style={styles.header}>
       {hasBackButton && <BackButton />}

@@ -3,7 +3,7 @@ import type { Note, NoteSummary } from '@/lib/notes/note';
 import type { DatabaseContext } from '../database-context';
 import type { SqlValue, SqlRow } from '../sql-connection';
 
-export const NOTE_PAGE_SIZE = 30;
+export const NOTE_PAGE_SIZE = 20;
 
 export const NOTE_SUMMARY_COLUMNS = `
   id, title, excerpt, pinned, open_action_count AS openActionCount, total_action_count AS totalActionCount,
