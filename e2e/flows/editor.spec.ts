@@ -41,6 +41,17 @@ test('typing after Bold goes between the marks', async ({ app, page }) => {
   await expect(app.noteInput).toHaveValue('**word**');
 });
 
+test('a toolbar button scrolls to the line that it starts', async ({ app, page }) => {
+  await app.importNotes(LONG_NOTE);
+  await page.goto('/editor?noteId=note-0');
+
+  await app.pressButtons('Checkbox');
+
+  await expect
+    .poll(() => app.noteInput.evaluate((input) => input.getBoundingClientRect().bottom))
+    .toBeLessThan(790);
+});
+
 test('Preview loads no image', async ({ app, page }) => {
   await app.pressButtons('New note');
   await app.noteInput.fill('![Floor plan](/plan.png)\n<img src="/plan.png">\nTODO: Measure');

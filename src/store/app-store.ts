@@ -11,7 +11,7 @@ import { createNoteCommands, type NoteCommands } from './notes/note-commands';
 import { createTransferCommands, type TransferCommands } from './transfer/transfer-commands';
 import { useRequiredContext } from './use-required-context';
 
-// By default, observers are notified from a timer, which would show a tick one frame late.
+// By default, observers are notified from a timer, which would show a toggle one frame late.
 notifyManager.setScheduler((notifyObservers) => void Promise.resolve().then(notifyObservers));
 
 /** Query hooks read through `repository`. Screens write through the commands. */

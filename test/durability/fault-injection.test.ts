@@ -16,7 +16,7 @@ const BACKUP = createBackup({
 
 const WRITES: Record<string, (repository: NotesRepository, action: Action) => Promise<unknown>> = {
   save: (repository) =>
-    repository.saveNote({ id: 'note-1', body: 'TODO: Edited', isFirstChangeOfVisit: true }),
+    repository.saveNote({ id: 'note-1', body: 'TODO: Edited', isFirstChangeSinceOpen: true }),
   toggle: (repository, action) => repository.toggleAction(action),
   'due date change': (repository, action) => repository.setActionDueDate(action, '2027-03-14'),
   delete: (repository) => repository.trashNote('note-1'),

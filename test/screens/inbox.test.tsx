@@ -41,6 +41,15 @@ describe('the Inbox', () => {
     expect(listCheckboxLabels()).toEqual(['Second', 'First']);
   });
 
+  it('returns a reopened item to its line order in the All view', async () => {
+    await launchInbox('- [x] First\n- [ ] Second');
+    await selectOption('All');
+
+    await toggleInboxItem('First');
+
+    expect(listCheckboxLabels()).toEqual(['First', 'Second']);
+  });
+
   it('remembers its filter', async () => {
     await launchInbox();
     await selectOption('Done');
@@ -132,6 +141,15 @@ describe('a tick', () => {
     await pressButtons('Undo');
 
     expect(listCheckboxLabels()).toContain('Quote');
+  });
+
+  it('can be undone from the Notes tab, which updates its badge', async () => {
+    await toggleInboxItem('Quote');
+    await selectTab('Notes');
+
+    await pressButtons('Undo');
+
+    expect(screen.getByText('2/2')).toBeOnTheScreen();
   });
 
   it('is refused if the line has changed, and the list refreshes', async () => {

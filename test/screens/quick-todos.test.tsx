@@ -82,6 +82,14 @@ describe('inline edit', () => {
     expect(listCheckboxLabels()).toEqual(['Call landlord']);
   });
 
+  it('keeps the typed text in the field if it cannot be written', async () => {
+    device.onStatement = failWrites;
+
+    await submitText('Edit quick to-do', 'Call landlord');
+
+    expect(screen.getByLabelText('Edit quick to-do')).toHaveDisplayValue('Call landlord');
+  });
+
   it('keeps the stored text if the field is emptied', async () => {
     await submitText('Edit quick to-do', '');
 

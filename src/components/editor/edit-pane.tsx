@@ -55,10 +55,18 @@ export function EditPane({ ref, noteId, editing, isNew, targetLineIndex }: Props
     if (targetLineIndex !== undefined) revealLine(targetLineIndex);
   }, [targetLineIndex]);
 
-  useKeyboardShownListener(() => {
-    if (inputRef.current?.isFocused())
+  function revealCaret(): void {
+    if (inputRef.current?.isFocused()) {
       void scrolling.scrollCaretIntoView(editing.getCommandState().selection.end);
-  });
+    }
+  }
+
+  // The system follows the caret during typing, but not when the viewport shrinks or the app moves the caret.
+  useKeyboardShownListener(revealCaret);
+  const handleSelectionRequest = useEffectEvent(revealCaret);
+  useEffect(() => {
+    if (editing.requestedSelection) handleSelectionRequest();
+  }, [editing.requestedSelection]);
 
   function editAndFocus(applyEdit: () => void): void {
     applyEdit();

@@ -12,7 +12,7 @@ interface Props {
   height: number;
 }
 
-/** A band behind the input. A styled span cannot do this: iOS ignores its updates if the text has emoji. */
+/** A view behind the input. A styled span cannot do this: iOS ignores its updates if the text has emoji. */
 export function LineHighlight({ top, height }: Props): ReactNode {
   const palette = usePalette();
   const [phase, setPhase] = useState<'visible' | 'fading' | 'ended'>('visible');
@@ -33,13 +33,13 @@ export function LineHighlight({ top, height }: Props): ReactNode {
   return (
     <Animated.View
       testID="line-highlight"
-      style={[styles.band, { top, height, backgroundColor: palette.primaryContainer }, fadeStyle]}
+      style={[styles.highlight, { top, height, backgroundColor: palette.primaryContainer }, fadeStyle]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  band: {
+  highlight: {
     position: 'absolute',
     left: -SPACING.sm,
     right: -SPACING.sm,

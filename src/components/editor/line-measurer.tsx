@@ -10,7 +10,7 @@ interface Props {
   request: MeasurementRequest;
 }
 
-/** Lays out invisible text with the width and font of the input, and reports where each chunk lands. */
+/** Lays out invisible text with the width and font of the input, and reports the `top` and `height` of each chunk. */
 export function LineMeasurer({ request: { chunks, onMeasured } }: Props): ReactNode {
   const heightsRef = useRef<number[]>([]);
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useQuickTodoText } from '@/hooks/inbox/use-quick-todo-text';
 import { useToast } from '@/hooks/use-toast';
@@ -18,7 +19,10 @@ export function QuickAddField({ onAdded }: Props): ReactNode {
   const { text, setText, handleTextChange } = useQuickTodoText('');
 
   async function submitText(): Promise<void> {
-    if (text.trim() === '') return;
+    if (text.trim() === '') {
+      Keyboard.dismiss();
+      return;
+    }
     // The field clears at once so that the next to-do can be typed, and gets the text back after a failure.
     setText('');
     const isAdded = await reportFailure(inboxCommands.addQuickTodo(text.trim()).then(onAdded));

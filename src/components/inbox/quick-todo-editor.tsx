@@ -23,15 +23,19 @@ export function QuickTodoEditor({ item, onFinish }: Props): ReactNode {
   const { reportFailure } = useToast();
   const { text, handleTextChange } = useQuickTodoText(item.text);
 
-  function saveText(): void {
+  async function saveText(): Promise<boolean> {
     const trimmedText = text.trim();
-    if (trimmedText !== '' && trimmedText !== item.text)
-      void reportFailure(inboxCommands.setQuickTodoText(item, trimmedText));
+    if (trimmedText === '' || trimmedText === item.text) return true;
+    return reportFailure(inboxCommands.setQuickTodoText(item, trimmedText));
   }
 
-  // Saving on unmount covers every way in which editing ends. A focused input that unmounts fires no blur.
+  async function submitText(): Promise<void> {
+    if (await saveText()) onFinish();
+  }
+
+  // A focused input that unmounts fires no blur.
   const handleUnmount = useEffectEvent(() => {
-    saveText();
+    void saveText();
     onFinish();
   });
   useEffect(() => () => handleUnmount(), []);
@@ -44,8 +48,8 @@ export function QuickTodoEditor({ item, onFinish }: Props): ReactNode {
       value={text}
       onChangeText={handleTextChange}
       enterKeyHint="done"
-      onSubmitEditing={onFinish}
-      onBlur={onFinish}
+      onSubmitEditing={submitText}
+      onBlur={submitText}
       style={[styles.input, { backgroundColor: palette.background, borderColor: palette.primary }]}
     />
   );

@@ -18,7 +18,7 @@ export function useInboxItemActions(onBeforeToggle: (item: InboxItem) => void): 
   const { showToast, reportFailure } = useToast();
   const createDueDateOptions = useDueDateOptions();
 
-  function offerToggleUndo(toggledItem: InboxItem): void {
+  function showToggleUndoToast(toggledItem: InboxItem): void {
     showToast({
       message: `${toggledItem.done ? 'Done' : 'Reopened'}: ${formatItemText(toggledItem.text)}`,
       onUndo: () => void reportFailure(inboxCommands.toggleItem(toggledItem)),
@@ -27,7 +27,7 @@ export function useInboxItemActions(onBeforeToggle: (item: InboxItem) => void): 
 
   function toggleItem(item: InboxItem): void {
     onBeforeToggle(item);
-    void reportFailure(inboxCommands.toggleItem(item).then(offerToggleUndo));
+    void reportFailure(inboxCommands.toggleItem(item).then(showToggleUndoToast));
   }
 
   async function deleteQuickTodo(item: QuickTodoItem): Promise<boolean> {

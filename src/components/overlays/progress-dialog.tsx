@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useIsSlow } from '@/hooks/use-is-slow';
+import { useIndicatorDelay } from '@/hooks/use-indicator-delay';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Backdrop } from './backdrop';
@@ -12,14 +12,14 @@ interface Props {
   title: string;
   fraction: number;
   /** Otherwise the dialog only blocks input at first, so that it does not flash during a fast operation. */
-  isShownAtOnce: boolean;
+  isShownImmediately: boolean;
 }
 
-export function ProgressDialog({ title, fraction, isShownAtOnce }: Props): ReactNode {
+export function ProgressDialog({ title, fraction, isShownImmediately }: Props): ReactNode {
   const palette = usePalette();
-  const isSlow = useIsSlow();
+  const hasDelayElapsed = useIndicatorDelay();
   const percentage = Math.round(fraction * 100);
-  if (!isSlow && !isShownAtOnce) return <Backdrop isTransparent />;
+  if (!hasDelayElapsed && !isShownImmediately) return <Backdrop isTransparent />;
 
   return (
     <Dialog title={title} message="Keep Jotick open until this finishes.">

@@ -14,11 +14,11 @@ interface Dialogs {
   showOptionSheet: (content: SheetContent) => Promise<void>;
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean | undefined>;
   showMessage: (title: string, message: string) => Promise<unknown>;
-  /** Blocks all input until `task` ends. Pass `isShownAtOnce` if `task` starts with long synchronous work. */
+  /** Blocks all input until `task` ends. Pass `isShownImmediately` if `task` starts with long synchronous work. */
   runWithProgress: <Result>(
     title: string,
     task: LongTask<Result>,
-    isShownAtOnce?: boolean,
+    isShownImmediately?: boolean,
   ) => Promise<Result>;
 }
 
@@ -52,10 +52,12 @@ export function useDialogs(): Dialogs {
   function runWithProgress<Result>(
     title: string,
     task: LongTask<Result>,
-    isShownAtOnce = false,
+    isShownImmediately = false,
   ): Promise<Result> {
     function showProgress(fraction: number): void {
-      setOverlay(<ProgressDialog title={title} fraction={fraction} isShownAtOnce={isShownAtOnce} />);
+      setOverlay(
+        <ProgressDialog title={title} fraction={fraction} isShownImmediately={isShownImmediately} />,
+      );
     }
     showProgress(0);
     return task(showProgress).finally(() => setOverlay(null));

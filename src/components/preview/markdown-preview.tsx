@@ -10,6 +10,7 @@ import { findBlockIndex, parsePreview } from '@/lib/markdown/parse-preview';
 import type { PreviewBlock } from '@/lib/markdown/preview-block';
 import { useServices } from '@/store/services-context';
 
+import { BlockCell } from './block-cell';
 import { BlockRow } from './block-row';
 import { PreviewContext } from './preview-context';
 import { EmptyState } from '../ui/empty-state';
@@ -60,6 +61,7 @@ export function MarkdownPreview({ ref, body, initialLineIndex = 0, onToggleActio
           // An index of 0 would scroll past the top padding.
           initialScrollIndex={initialBlockIndex > 0 ? initialBlockIndex : undefined}
           getItemType={(block) => block.content.type}
+          CellRendererComponent={BlockCell}
           renderItem={({ item }) => <BlockRow block={item} />}
           contentContainerStyle={[styles.content, { paddingBottom: bottomMargin + SPACING.xxl }]}
         />

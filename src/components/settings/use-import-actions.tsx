@@ -77,7 +77,7 @@ export function useImportActions(runTransfer: TransferRunner): ImportActions {
 
   return {
     importPickedBackup: () => runTransfer('Couldn’t import this backup', importPickedBackup),
-    // The size limit must not block the way back from a Replace.
+    // `maxByteLength` is unlimited, so that a Replace can always be reverted.
     importSafetyCopy: (copy) =>
       runTransfer('Couldn’t import this copy', () => importBackupFile(copy.file, Infinity)),
     importMarkdownFiles: () => runTransfer('Couldn’t import these files', importMarkdownFiles),

@@ -1,20 +1,14 @@
-import {
-  createContext,
-  useLayoutEffect,
-  useRef,
-  type PropsWithChildren,
-  type ReactNode,
-  type RefObject,
-} from 'react';
-import type { ViewStyle } from 'react-native';
+import { createContext, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
+import type { ViewProps, ViewStyle } from 'react-native';
 import Animated, { FadeOut, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { DURATIONS_MS } from '@/constants/layout';
+import { useMountedLayoutHandler } from '@/hooks/use-mounted-layout-handler';
 import { useRequiredContext } from '@/store/use-required-context';
 
 type KeyedRows = readonly { key: string }[];
 
-/** `settledRowsRef` differs from `rows` for a moment after each change, while the list lays itself out. */
+/** `settledRowsRef` differs from `rows` from each data change until the list's layout has settled. */
 export const ListRowsContext = createContext<{
   rows: KeyedRows;
   settledRowsRef: RefObject<KeyedRows>;
@@ -22,13 +16,17 @@ export const ListRowsContext = createContext<{
 
 const EXIT_ANIMATION = FadeOut.duration(DURATIONS_MS.row);
 
-type Props = PropsWithChildren<{ index: number; style: ViewStyle & { top: number } }>;
+interface Props extends ViewProps {
+  index: number;
+  style: ViewStyle & { top: number };
+}
 
 /**
  * Slides a row to its new position, or fades a new row in. A layout transition cannot do this: it would also
  * animate each cell that the list recycles while scrolling.
  */
-export function ListCell({ index, style, ...viewProps }: Props): ReactNode {
+export function ListCell({ index, style, onLayout, children, ...viewProps }: Props): ReactNode {
+  const handleLayout = useMountedLayoutHandler(onLayout);
   const { rows, settledRowsRef } = useRequiredContext(ListRowsContext, 'ListRowsContext');
   const rowKey = rows.at(index)?.key;
   const { top } = style;
@@ -54,8 +52,8 @@ export function ListCell({ index, style, ...viewProps }: Props): ReactNode {
   }, [rows, settledRowsRef, rowKey, top, offset, opacity]);
 
   return (
-    <Animated.View {...viewProps} style={style} exiting={EXIT_ANIMATION}>
-      <Animated.View style={animatedStyle}>{viewProps.children}</Animated.View>
+    <Animated.View {...viewProps} style={style} exiting={EXIT_ANIMATION} onLayout={handleLayout}>
+      <Animated.View style={animatedStyle}>{children}</Animated.View>
     </Animated.View>
   );
 }

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useIsSlow } from '@/hooks/use-is-slow';
+import { useIndicatorDelay } from '@/hooks/use-indicator-delay';
 import { usePalette } from '@/hooks/use-palette';
 
 export function LoadingState(): ReactNode {
   const palette = usePalette();
-  const isSlow = useIsSlow();
+  const hasDelayElapsed = useIndicatorDelay();
   return (
     <View style={styles.container}>
-      {isSlow && <ActivityIndicator aria-label="Loading" size="large" color={palette.primary} />}
+      {hasDelayElapsed && <ActivityIndicator aria-label="Loading" size="large" color={palette.primary} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { SIZES, SPACING } from '@/constants/layout';
@@ -15,7 +15,7 @@ const LAYOUT_SETTLE_MS = 50;
 export const SHARED_LIST_PROPS = {
   // By default FlashList keeps the visible row anchored, which hides a row that is inserted at the top.
   maintainVisibleContentPosition: { disabled: true },
-  keyboardDismissMode: 'interactive',
+  keyboardDismissMode: Platform.OS === 'android' ? 'on-drag' : 'interactive',
   keyboardShouldPersistTaps: 'handled',
   showsVerticalScrollIndicator: false,
 } as const;

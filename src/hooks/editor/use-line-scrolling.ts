@@ -12,6 +12,11 @@ import {
 } from '@/lib/editor/line-geometry';
 import { useAppStore } from '@/store/app-store';
 
+// iOS rounds each height up to a pixel, so the offset of a line is summed from few chunks.
+// Finding the line at an offset interpolates within a chunk, and needs many.
+const COARSE_CHUNK_COUNT = 16;
+const FINE_CHUNK_COUNT = 150;
+
 export interface MeasurementRequest {
   id: number;
   chunks: LineChunk[];
@@ -37,7 +42,7 @@ export function useLineScrolling(noteId: string, scrollViewRef: RefObject<Scroll
   const scrollOffsetRef = useRef(0);
   const viewportHeightRef = useRef(0);
 
-  function measureText(text: string): Promise<MeasuredChunk[]> {
+  function measureText(text: string, maxChunkCount: number): Promise<MeasuredChunk[]> {
     requestCountRef.current += 1;
     const id = requestCountRef.current;
     return new Promise((resolve) => {
@@ -47,13 +52,13 @@ export function useLineScrolling(noteId: string, scrollViewRef: RefObject<Scroll
       }
       setMeasurementRequests((requests) => [
         ...requests,
-        { id, chunks: splitIntoLineChunks(text), onMeasured: handleMeasured },
+        { id, chunks: splitIntoLineChunks(text, maxChunkCount), onMeasured: handleMeasured },
       ]);
     });
   }
 
   async function measureLastLine(text: string): Promise<MeasuredChunk> {
-    const chunks = await measureText(text);
+    const chunks = await measureText(text, COARSE_CHUNK_COUNT);
     return chunks[chunks.length - 1];
   }
 
@@ -65,8 +70,11 @@ export function useLineScrolling(noteId: string, scrollViewRef: RefObject<Scroll
 
   async function scrollCaretIntoView(caretOffset: number): Promise<void> {
     const line = await measureLastLine(drafts.getDraftBody(noteId).slice(0, caretOffset));
-    const minScrollOffset = line.top + line.height + SPACING.xxl - viewportHeightRef.current;
-    if (minScrollOffset > scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: minScrollOffset });
+    const caretBottom = line.top + line.height;
+    const minScrollOffset = caretBottom + SPACING.xxl - viewportHeightRef.current;
+    const maxScrollOffset = caretBottom - SPACING.xxl;
+    const y = Math.max(0, minScrollOffset, Math.min(scrollOffsetRef.current, maxScrollOffset));
+    if (y !== scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y });
   }
 
   async function findTopLineIndex(): Promise<number> {
@@ -74,7 +82,10 @@ export function useLineScrolling(noteId: string, scrollViewRef: RefObject<Scroll
     if (scrollOffset <= 0) return 0;
     // Even at the smallest system text size, no line is shorter than this.
     const maxLineIndex = Math.ceil(scrollOffset / TEXT_STYLES.editor.fontSize);
-    const chunks = await measureText(sliceThroughLine(drafts.getDraftBody(noteId), maxLineIndex));
+    const chunks = await measureText(
+      sliceThroughLine(drafts.getDraftBody(noteId), maxLineIndex),
+      FINE_CHUNK_COUNT,
+    );
     return findLineIndexAtOffset(chunks, scrollOffset);
   }
 

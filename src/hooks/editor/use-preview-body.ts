@@ -5,7 +5,7 @@ import { useAppStore } from '@/store/app-store';
 
 const PREVIEW_DEBOUNCE_MS = 150;
 
-/** The draft's text, behind the typing by a debounce. `refreshBody` catches up at once. */
+/** The draft's text, debounced by `PREVIEW_DEBOUNCE_MS`. `refreshBody` updates it immediately. */
 export function usePreviewBody(noteId: string): { body: string; refreshBody: () => void } {
   const { drafts } = useAppStore();
   const [body, setBody] = useState(() => drafts.getDraftBody(noteId));

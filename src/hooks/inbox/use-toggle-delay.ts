@@ -12,7 +12,7 @@ interface ToggleDelay {
   delayRowMove: (item: InboxItem) => void;
 }
 
-/** Keeps toggled rows where they are until their checkboxes have filled and the user has stopped ticking. */
+/** Keeps toggled rows where they are until their checkboxes have filled and the user has stopped toggling. */
 export function useToggleDelay(): ToggleDelay {
   const [previousDoneByKey, setPreviousDoneByKey] = useState<ReadonlyMap<string, boolean>>(new Map());
   const [scheduleRelease] = useState(() =>

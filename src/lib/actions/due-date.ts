@@ -2,7 +2,7 @@ import { isValidCalendarDate, type CalendarDate } from '@/lib/dates/calendar-dat
 
 // `due:2027-03-14`, or `📅 2027-03-14` as Obsidian Tasks writes it.
 const DUE_DATE_PATTERN = /((?<![^\s(])due:|📅\uFE0F? ?)(\d{4}-\d{2}-\d{2})(?![\w-])/g;
-// A removed date takes along the space before it, and parentheses that hold nothing else.
+// Removing a date also removes the space before it, and parentheses that hold nothing else.
 const REMOVAL_PATTERNS = [
   String.raw`\s?\(${DUE_DATE_PATTERN.source}\)`,
   String.raw`\s?${DUE_DATE_PATTERN.source}`,

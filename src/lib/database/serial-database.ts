@@ -4,7 +4,7 @@ import type { SqlConnection } from './sql-connection';
 
 type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
 
-/** Runs operations one at a time, so that no read or write ever lands inside another's transaction. */
+/** Runs operations one at a time, so that no read or write executes inside another's transaction. */
 export interface SerialDatabase {
   runRead<Result>(operation: Operation<Result>): Promise<Result>;
   runTransaction<Result>(operation: Operation<Result>): Promise<Result>;

@@ -1,6 +1,7 @@
 import { parseDueDate, setDueDate } from '@/lib/actions/due-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { parseLine } from '@/lib/markdown/line-syntax';
+import { findTextChange } from '@/lib/text/text-change';
 
 import { applyChanges, createCaret, getLineAt, getLineEnd, type EditorState } from './editor-state';
 import { toggleLineMarker } from './line-markers';
@@ -19,8 +20,10 @@ export function setLineDueDate({ text, selection }: EditorState, dueDate: Calend
   const line = getLineAt(state.text, state.selection.start);
   const { content } = parseLine(line.text);
   const prefix = line.text.slice(0, line.text.length - content.length);
-  const datedContent = setDueDate(content.trim(), dueDate);
-  // On an empty item, the trailing space separates the date from the text that is typed next.
-  const nextLine = content.trim() === '' ? `${prefix.trimEnd()} ${datedContent} ` : prefix + datedContent;
-  return applyChanges(state, [{ start: line.start, end: getLineEnd(line), text: nextLine }]);
+  const datedLine =
+    (content.trim() === '' ? `${prefix.trimEnd()} ` : prefix) + setDueDate(content.trim(), dueDate);
+  // Text that is typed directly after a date would invalidate it.
+  const needsSeparator = dueDate !== null && state.selection.start >= line.start + line.text.trimEnd().length;
+  const change = findTextChange(line.text, needsSeparator ? `${datedLine} ` : datedLine);
+  return applyChanges(state, [{ ...change, start: line.start + change.start, end: line.start + change.end }]);
 }

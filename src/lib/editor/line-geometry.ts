@@ -1,5 +1,3 @@
-const MAX_CHUNK_COUNT = 150;
-
 /** Consecutive lines that are measured as one text element. */
 export interface LineChunk {
   firstLineIndex: number;
@@ -17,11 +15,11 @@ function createChunk(lines: string[], firstLineIndex: number): LineChunk {
   return { firstLineIndex, lineCount: lines.length, text: lines.map((line) => line || '\u200B').join('\n') };
 }
 
-/** Splits `text` into a bounded number of chunks. The last line is always a chunk of its own. */
-export function splitIntoLineChunks(text: string): LineChunk[] {
+/** Splits `text` into at most `maxChunkCount` chunks, plus one for its last line. */
+export function splitIntoLineChunks(text: string, maxChunkCount: number): LineChunk[] {
   const lines = text.split('\n');
   const lastLineIndex = lines.length - 1;
-  const chunkSize = Math.ceil(lines.length / MAX_CHUNK_COUNT);
+  const chunkSize = Math.ceil(lines.length / maxChunkCount);
   const chunks: LineChunk[] = [];
   for (let start = 0; start < lastLineIndex; start += chunkSize) {
     chunks.push(createChunk(lines.slice(start, Math.min(start + chunkSize, lastLineIndex)), start));

@@ -18,7 +18,7 @@ interface DueGroup {
 }
 
 /**
- * Items sort by due date, then by newest source, then by line. The key uses `createdAt` because a tick changes
+ * Items sort by due date, then by newest source, then by line. The key uses `createdAt` because a toggle changes
  * `updatedAt`, which would move the note's other actions across a page boundary.
  */
 export function deriveDueFields(

@@ -4,6 +4,7 @@ import { compareDueSortKeys, findDueGroupIndex, listDueGroups } from './due-grou
 import {
   DONE_STATES_BY_FILTER,
   getItemKey,
+  type Action,
   type InboxItem,
   type InboxView,
   type QuickTodoItem,
@@ -12,11 +13,11 @@ import {
 export const QUICK_TODOS_GROUP_KEY = 'quick';
 const NOTE_GROUP_KEY_PREFIX = 'note:';
 
-interface InboxGroup {
+interface InboxGroup<Item = InboxItem> {
   key: string;
   title: string;
   noteUpdatedAt?: Timestamp;
-  items: InboxItem[];
+  items: Item[];
 }
 
 export type InboxRow =
@@ -40,10 +41,10 @@ export function getQuickTodoGroupKey(item: QuickTodoItem, view: InboxView): stri
   return dueGroups[findDueGroupIndex(dueGroups, item)].key;
 }
 
-/** Note groups keep the order in which they were loaded, so a tick does not move one under the finger. */
+/** Note groups keep the order in which they were loaded, so a toggle does not reorder them. */
 function groupBySource(items: InboxItem[]): InboxGroup[] {
   const quickTodos: QuickTodoItem[] = [];
-  const noteGroups = new Map<string, InboxGroup>();
+  const noteGroups = new Map<string, InboxGroup<Action>>();
   for (const item of items) {
     if (item.kind === 'quick') {
       quickTodos.push(item);
@@ -59,6 +60,8 @@ function groupBySource(items: InboxItem[]): InboxGroup[] {
     group.items.push(item);
     noteGroups.set(noteId, group);
   }
+  for (const group of noteGroups.values())
+    group.items.sort((first, second) => first.lineIndex - second.lineIndex);
   quickTodos.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
   return [{ key: QUICK_TODOS_GROUP_KEY, title: 'Quick to-dos', items: quickTodos }, ...noteGroups.values()];
 }

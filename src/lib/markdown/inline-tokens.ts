@@ -7,7 +7,7 @@ export type LinkReferences = Record<string, { href: string; title: string }>;
 const MAX_INLINE_DEPTH = 20;
 
 const inlineParser = new MarkdownIt({ html: false, linkify: true, typographer: false });
-// Without this, a file name such as "notes.md" becomes a link to a host in Moldova.
+// `.md` is a top-level domain, so fuzzy links would include file names such as "notes.md".
 inlineParser.linkify.set({ fuzzyLink: false });
 
 /** Returns `undefined` if `source` is nested too deeply to render, in which case it is shown as written. */

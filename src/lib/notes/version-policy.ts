@@ -12,7 +12,7 @@ const MIN_REMOVAL_LENGTH = 8;
 interface PendingSave {
   previousBody: string;
   nextBody: string;
-  isFirstChangeOfVisit: boolean;
+  isFirstChangeSinceOpen: boolean;
   /** When the latest version was kept or, if there is none, when the note was created. */
   lastVersionAt: Timestamp;
   now: Timestamp;
@@ -26,7 +26,7 @@ function isLargeRemoval(previousBody: string, nextBody: string): boolean {
 
 export function shouldKeepVersion(save: PendingSave): boolean {
   return (
-    save.isFirstChangeOfVisit ||
+    save.isFirstChangeSinceOpen ||
     save.now >= addMilliseconds(save.lastVersionAt, VERSION_INTERVAL_MS) ||
     isLargeRemoval(save.previousBody, save.nextBody)
   );

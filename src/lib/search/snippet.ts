@@ -54,7 +54,7 @@ function findPassageLineIndex(body: string, terms: SearchTerm[], excludedLineInd
 }
 
 /** Cuts `text` so that its first match is near the start. Returns `undefined` if nothing matches. */
-function cutPassage(text: string, terms: SearchTerm[]): string | undefined {
+function truncatePassage(text: string, terms: SearchTerm[]): string | undefined {
   const start = findMatches(text, terms).at(0)?.start;
   if (start === undefined) return undefined;
   const contextLength = MAX_LEADING_CONTEXT_LENGTH / (DOUBLE_WIDTH_PATTERN.test(text) ? 2 : 1);
@@ -73,7 +73,7 @@ export function createSnippet(body: string, terms: SearchTerm[]): SearchSnippet 
   const line = lineIndex === null ? '' : body.split('\n', lineIndex + 1)[lineIndex];
   // A match inside a link target is not part of the plain text, so that line is shown as written.
   const passage =
-    cutPassage(convertLineToPlainText(line), terms) ?? cutPassage(line.trim(), terms) ?? excerpt;
+    truncatePassage(convertLineToPlainText(line), terms) ?? truncatePassage(line.trim(), terms) ?? excerpt;
   return {
     titleSegments: splitAtMatches(title, terms),
     passageSegments: splitAtMatches(passage, terms),

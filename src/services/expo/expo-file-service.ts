@@ -42,7 +42,7 @@ function writeVerifiedFile(directory: Directory, { name, mimeType, bytes }: Outp
 
 async function pickFiles({ allowMultiple }: { allowMultiple: boolean }): Promise<InputFile[]> {
   // Android often reports JSON and Markdown as application/octet-stream, so no type is filtered out.
-  // A copy would be made before the size could be checked.
+  // Android would copy the file before its size is checked. iOS always copies it, to a directory that it purges.
   const { assets } = await getDocumentAsync({
     type: '*/*',
     multiple: allowMultiple,

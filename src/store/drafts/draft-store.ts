@@ -18,7 +18,7 @@ export interface Draft {
   status: SaveStatus;
   /** `null` until a new note has been saved once. */
   storedNote: NoteSummary | null;
-  isFirstChangeOfVisit: boolean;
+  isFirstChangeSinceOpen: boolean;
 }
 
 export type DraftsById = ReadonlyMap<string, Draft>;
@@ -82,11 +82,11 @@ export function createDraftStore(repository: NotesRepository, listeners: DraftLi
   async function saveDraft(noteId: string): Promise<void> {
     const draft = getDraft(noteId);
     if (!draft || draft.status === 'saved') return;
-    const { body, isFirstChangeOfVisit } = draft;
+    const { body, isFirstChangeSinceOpen } = draft;
     try {
-      const storedNote = await repository.saveNote({ id: noteId, body, isFirstChangeOfVisit });
+      const storedNote = await repository.saveNote({ id: noteId, body, isFirstChangeSinceOpen });
       const status = getDraft(noteId)?.body === body ? 'saved' : 'saving';
-      updateDraft(noteId, { storedNote, status, isFirstChangeOfVisit: false });
+      updateDraft(noteId, { storedNote, status, isFirstChangeSinceOpen: false });
     } catch (cause) {
       updateDraft(noteId, { status: 'failed' });
       scheduleRetry();
@@ -111,7 +111,7 @@ export function createDraftStore(repository: NotesRepository, listeners: DraftLi
       updateDraft(noteId, { storedNote, body: storedNote.body });
     } else {
       // The next save overwrites the operation's text, so it has to keep that text in the history.
-      updateDraft(noteId, { storedNote, body: rebaseBody(draft.body), isFirstChangeOfVisit: true });
+      updateDraft(noteId, { storedNote, body: rebaseBody(draft.body), isFirstChangeSinceOpen: true });
     }
   }
 
@@ -135,7 +135,7 @@ export function createDraftStore(repository: NotesRepository, listeners: DraftLi
         body: storedNote?.body ?? '',
         status: 'saved',
         storedNote,
-        isFirstChangeOfVisit: true,
+        isFirstChangeSinceOpen: true,
       });
     });
   }

@@ -36,7 +36,10 @@ export function createInboxCommands({ repository, queryClient, drafts }: Command
   async function publishChange(updateCache: () => void | Promise<void>): Promise<void> {
     await cache.waitForFetches();
     await updateCache();
-    await queryClient.invalidateQueries({ queryKey: [QUERY_NAMES.inboxCounts] });
+    // An Undo toast outlives the Inbox's focus, so any screen can be showing the previous state.
+    await queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => queryKey[0] !== QUERY_NAMES.inboxItems,
+    });
   }
 
   async function completeEdit(item: InboxItem, pendingWrite: Promise<InboxItem | null>): Promise<InboxItem> {

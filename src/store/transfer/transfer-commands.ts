@@ -40,7 +40,7 @@ export function createTransferCommands({
   drafts,
   services,
 }: CommandDependencies): TransferCommands {
-  async function keepSafetyCopy(preferences: Preferences): Promise<void> {
+  async function createSafetyCopy(preferences: Preferences): Promise<void> {
     const backup = await repository.exportBackup(preferences);
     if (isBackupEmpty(backup)) return;
     try {
@@ -71,7 +71,7 @@ export function createTransferCommands({
 
     async importBackup({ backup, mode, currentPreferences }, onProgress) {
       await drafts.runExclusive(async () => {
-        if (mode === 'replace') await keepSafetyCopy(currentPreferences);
+        if (mode === 'replace') await createSafetyCopy(currentPreferences);
         await repository.importBackup(backup, mode, onProgress);
       });
       await queryClient.invalidateQueries();

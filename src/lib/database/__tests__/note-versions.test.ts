@@ -17,7 +17,7 @@ async function saveVisits(repository: NotesRepository, noteId: string, visitCoun
     await repository.saveNote({
       id: noteId,
       body: `Visit ${index}`.padEnd(bodyLength),
-      isFirstChangeOfVisit: true,
+      isFirstChangeSinceOpen: true,
     });
   }
 }
@@ -26,7 +26,7 @@ describe('note history', () => {
   it('keeps the text from before the first change of a visit, and no later one', async ({ repository }) => {
     await repository.saveNote({ id, body: 'Original' });
 
-    await repository.saveNote({ id, body: 'Original 1', isFirstChangeOfVisit: true });
+    await repository.saveNote({ id, body: 'Original 1', isFirstChangeSinceOpen: true });
     await repository.saveNote({ id, body: 'Original 12' });
 
     expect(await listVersionBodies(repository)).toEqual(['Original']);

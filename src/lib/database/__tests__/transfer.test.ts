@@ -51,7 +51,7 @@ describe('Replace', () => {
 
   it('clears notes, quick to-dos, Trash and history', async ({ repository, database }) => {
     await repository.importBackup(createCopy('TODO: Local', LOCAL_TIME), 'replace');
-    await repository.saveNote({ id: 'note-1', body: 'TODO: Edited', isFirstChangeOfVisit: true });
+    await repository.saveNote({ id: 'note-1', body: 'TODO: Edited', isFirstChangeSinceOpen: true });
     await repository.saveNote({ id: 'trashed', body: 'Old' });
     await repository.trashNote('trashed');
 

@@ -11,7 +11,7 @@ describe('a note in Trash', () => {
     await repository.saveNote({
       id: 'note-1',
       body: 'Physics\nTODO: Email tutor',
-      isFirstChangeOfVisit: true,
+      isFirstChangeSinceOpen: true,
     });
     await repository.trashNote('note-1');
   });

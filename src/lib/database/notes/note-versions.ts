@@ -46,7 +46,7 @@ async function pruneVersions({ connection }: DatabaseContext, noteIds: string[])
 }
 
 /** Copies the stored text of each note to its history. Call it before that text is overwritten. */
-export async function keepCurrentVersions(context: DatabaseContext, noteIds: string[]): Promise<void> {
+export async function insertVersionSnapshots(context: DatabaseContext, noteIds: string[]): Promise<void> {
   if (noteIds.length === 0) return;
   await context.connection.runStatement(
     `INSERT INTO note_versions (note_id, edited_at, replaced_at, character_count, title, body)

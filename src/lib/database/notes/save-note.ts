@@ -3,7 +3,7 @@ import type { Note } from '@/lib/notes/note';
 import { shouldKeepVersion } from '@/lib/notes/version-policy';
 
 import type { DatabaseContext } from '../database-context';
-import { findLastVersionTime, findNoteVersionBody, keepCurrentVersions } from './note-versions';
+import { findLastVersionTime, findNoteVersionBody, insertVersionSnapshots } from './note-versions';
 import { findNoteById, findStoredNote } from './read-notes';
 import { writeNotes } from './write-notes';
 
@@ -11,7 +11,7 @@ export interface NoteChange {
   id: string;
   body: string;
   /** Keeps the previous text in the note's history. */
-  isFirstChangeOfVisit?: boolean;
+  isFirstChangeSinceOpen?: boolean;
 }
 
 export async function replaceNoteBody(context: DatabaseContext, note: Note, body: string): Promise<Note> {
@@ -21,7 +21,7 @@ export async function replaceNoteBody(context: DatabaseContext, note: Note, body
 }
 
 export async function saveNote(context: DatabaseContext, change: NoteChange): Promise<Note> {
-  const { id, body, isFirstChangeOfVisit = false } = change;
+  const { id, body, isFirstChangeSinceOpen = false } = change;
   const { now } = context;
   const note = await findStoredNote(context, id);
   if (!note) {
@@ -34,9 +34,9 @@ export async function saveNote(context: DatabaseContext, change: NoteChange): Pr
 
   const lastVersionAt = (await findLastVersionTime(context, id)) ?? note.createdAt;
   if (
-    shouldKeepVersion({ previousBody: note.body, nextBody: body, isFirstChangeOfVisit, lastVersionAt, now })
+    shouldKeepVersion({ previousBody: note.body, nextBody: body, isFirstChangeSinceOpen, lastVersionAt, now })
   ) {
-    await keepCurrentVersions(context, [id]);
+    await insertVersionSnapshots(context, [id]);
   }
   return replaceNoteBody(context, note, body);
 }
@@ -50,7 +50,7 @@ export async function restoreNoteVersion(
   const body = await findNoteVersionBody(context, noteId, versionId);
   if (!note || body === null) throw new Error(`versionId ${versionId} of noteId ${noteId} does not exist`);
   if (body === note.body) return;
-  await keepCurrentVersions(context, [noteId]);
+  await insertVersionSnapshots(context, [noteId]);
   await replaceNoteBody(context, note, body);
 }
 

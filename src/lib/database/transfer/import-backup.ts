@@ -3,7 +3,7 @@ import { processInBatches, type ProgressListener } from '@/lib/batches';
 
 import type { DatabaseContext } from '../database-context';
 import { writeQuickTodos } from '../inbox/quick-todos';
-import { keepCurrentVersions } from '../notes/note-versions';
+import { insertVersionSnapshots } from '../notes/note-versions';
 import { findStoredNotes } from '../notes/read-notes';
 import { writeNotes, type NoteRecord } from '../notes/write-notes';
 
@@ -26,7 +26,7 @@ async function mergeNotes(context: DatabaseContext, importedNotes: BackupNote[])
       records.push({ ...localNote, deletedAt: null });
     }
   }
-  await keepCurrentVersions(context, overwrittenIds);
+  await insertVersionSnapshots(context, overwrittenIds);
   await writeNotes(context, records);
 }
 

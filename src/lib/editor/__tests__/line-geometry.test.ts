@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { findLineIndexAtOffset, positionChunks, splitIntoLineChunks } from '../line-geometry';
 
 it('measures the last line as a chunk of its own', () => {
-  expect(splitIntoLineChunks(`${'line\n'.repeat(5000)}target`).at(-1)).toEqual({
+  expect(splitIntoLineChunks(`${'line\n'.repeat(5000)}target`, 150).at(-1)).toEqual({
     firstLineIndex: 5000,
     lineCount: 1,
     text: 'target',
@@ -11,7 +11,7 @@ it('measures the last line as a chunk of its own', () => {
 });
 
 it('bounds the number of chunks', () => {
-  expect(splitIntoLineChunks('\n'.repeat(100_000)).length).toBeLessThan(160);
+  expect(splitIntoLineChunks('\n'.repeat(100_000), 150).length).toBeLessThan(160);
 });
 
 it.each([
@@ -21,6 +21,6 @@ it.each([
   [96, 2],
   [5000, 2],
 ])('finds the line at offset %i below a wrapped line', (offset, expectedLineIndex) => {
-  const chunks = positionChunks(splitIntoLineChunks('a\nwrapped\nc'), [24, 72, 24]);
+  const chunks = positionChunks(splitIntoLineChunks('a\nwrapped\nc', 150), [24, 72, 24]);
   expect(findLineIndexAtOffset(chunks, offset)).toBe(expectedLineIndex);
 });
