@@ -3,7 +3,7 @@ import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { parseLine } from '@/lib/markdown/line-syntax';
 import { findTextChange } from '@/lib/text/text-change';
 
-import { applyChanges, createCaret, getLineAt, getLineEnd, type EditorState } from './editor-state';
+import { applyChanges, createCaret, getLineAt, type EditorState } from './editor-state';
 import { toggleLineMarker } from './line-markers';
 
 export function getLineDueDate({ text, selection }: EditorState): CalendarDate | null {

@@ -27,7 +27,9 @@ const TOKEN_PATTERN = new RegExp(`${UNSPACED_CHARACTER}|${WORD}|${EMOJI}`, 'gu')
 
 /** Removes differences of case, accents and width. Call it once per text: on Android it calls into Java. */
 export function foldText(text: string): string {
+  // Marks are also removed first, because normalization is quadratic in the length of a run of them.
   return text
+    .replace(IGNORED_MARK_PATTERN, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_MARK_PATTERN, '')
