@@ -26,4 +26,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // With an empty cache, the first test also compiles the app.
+  testTimeout: 300_000,
+  // Each test file leaves a copy of the app's modules in its worker.
+  workerIdleMemoryLimit: '1GB',
+};
