@@ -2,7 +2,7 @@ import { delay } from 'es-toolkit/promise/delay';
 
 import { processInBatches, type ProgressListener } from '@/lib/batches';
 import { decodeUtf8, MAX_IMPORT_BYTES, type InputFile } from '@/lib/files/file';
-import { MAX_BODY_LENGTH } from '@/lib/notes/note';
+import { assertBodyLength, MAX_BODY_LENGTH } from '@/lib/notes/note';
 import { normalizeStoredText } from '@/lib/text/stored-text';
 import { getUserMessage, UserFacingError } from '@/lib/user-facing-error';
 
@@ -49,12 +49,7 @@ async function readNote(file: InputFile): Promise<MarkdownNote> {
   if (skipReason)
     throw new UserFacingError(`file ${file.name} of byteLength ${file.byteLength} is not a note`, skipReason);
   const body = addTitleHeading(decodeNoteText(await file.readBytes()), getNoteName(file.name));
-  if (body.length > MAX_BODY_LENGTH) {
-    throw new UserFacingError(
-      `body.length ${body.length} exceeds MAX_BODY_LENGTH ${MAX_BODY_LENGTH}`,
-      TOO_LONG_REASON,
-    );
-  }
+  assertBodyLength(body, TOO_LONG_REASON);
   return { path: file.name, body, modifiedAt: file.modifiedAt };
 }
 

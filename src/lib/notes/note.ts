@@ -22,11 +22,11 @@ export interface Note extends NoteSummary {
   body: string;
 }
 
-export function assertBodyLength(body: string): void {
+export function assertBodyLength(body: string, userMessage = NOTE_FULL_MESSAGE): void {
   if (body.length > MAX_BODY_LENGTH) {
     throw new UserFacingError(
       `body.length ${body.length} exceeds MAX_BODY_LENGTH ${MAX_BODY_LENGTH}`,
-      NOTE_FULL_MESSAGE,
+      userMessage,
     );
   }
 }

@@ -13,6 +13,9 @@ import type { CommandDependencies } from '../command-dependencies';
 import { QUERY_NAMES } from '../query-names';
 import { createInboxCache } from './inbox-cache';
 
+// An Undo toast outlives the Inbox's focus, so the Notes screen can be showing the previous state too.
+const DEPENDENT_QUERY_NAMES = [QUERY_NAMES.inboxCounts, QUERY_NAMES.notes, QUERY_NAMES.searchResultCount];
+
 /** A command rejects if its write fails or is refused, after the list has returned to the stored state. */
 export interface InboxCommands {
   /** Shows the change at once. Toggling the returned item undoes it. */
@@ -36,10 +39,9 @@ export function createInboxCommands({ repository, queryClient, drafts }: Command
   async function publishChange(updateCache: () => void | Promise<void>): Promise<void> {
     await cache.waitForFetches();
     await updateCache();
-    // An Undo toast outlives the Inbox's focus, so any screen can be showing the previous state.
-    await queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => queryKey[0] !== QUERY_NAMES.inboxItems,
-    });
+    await Promise.all(
+      DEPENDENT_QUERY_NAMES.map((name) => queryClient.invalidateQueries({ queryKey: [name] })),
+    );
   }
 
   async function completeEdit(item: InboxItem, pendingWrite: Promise<InboxItem | null>): Promise<InboxItem> {
